@@ -1,0 +1,3 @@
+<resources>
+    <color name="icon_background">#2563EB</color>
+</resources>
