@@ -1,0 +1,29 @@
+import type { MilestoneKind } from '../types/session';
+
+/** Each milestone's distance from the end, and the fields that switch and word its alert. */
+export const MILESTONES = {
+  m30: {
+    offsetSec: 30 * 60,
+    name: '30 minutes left',
+    switch: 'alert30',
+    wording: 'phrase30',
+  },
+  m5: {
+    offsetSec: 5 * 60,
+    name: '5 minutes left',
+    switch: 'alert5',
+    wording: 'phrase5',
+  },
+  end: {
+    offsetSec: 0,
+    name: 'End of exam',
+    switch: 'alertEnd',
+    wording: 'phraseEnd',
+  },
+} as const satisfies Record<MilestoneKind, unknown>;
+
+export const DEFAULT_WORDING = {
+  phrase30: '{title}, thirty minutes remaining',
+  phrase5: '{title}, five minutes remaining',
+  phraseEnd: '{title}, time is up',
+} as const;

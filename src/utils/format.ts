@@ -1,0 +1,61 @@
+import dayjs from 'dayjs';
+import type { Extra } from '../types/session';
+
+const two = (value: number): string => String(value).padStart(2, '0');
+
+const split = (seconds: number): [number, number, number] => [
+  Math.floor(seconds / 3600),
+  Math.floor(seconds / 60) % 60,
+  seconds % 60,
+];
+
+/** "01:30:00" */
+export const formatClock = (seconds: number): string =>
+  split(seconds).map(two).join(':');
+
+/** "2h30", or "45 min" under an hour. */
+export function formatDuration(seconds: number): string {
+  const [hours, minutes] = split(seconds);
+  return hours > 0 ? `${hours}h${two(minutes)}` : `${minutes} min`;
+}
+
+export const plural = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** "1 hour 30 minutes", leaving out the parts that are zero. */
+export function spellDuration(seconds: number): string {
+  const [h, m, s] = split(seconds);
+  return [
+    h > 0 && plural(h, 'hour'),
+    m > 0 && plural(m, 'minute'),
+    s > 0 && plural(s, 'second'),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** "+25%" or "+12 min", and null when there is no extra time. */
+export function formatExtra(extra: Extra): string | null {
+  const minutes = extra.extraCustomMin;
+  const custom = minutes > 0 ? `+${minutes} min` : null;
+  return { none: null, pct25: '+25%', pct50: '+50%', custom }[extra.extraMode];
+}
+
+export type TimePattern = 'HH:mm' | 'HH:mm:ss';
+
+/** A 24-hour time in the device's present zone. One that is not on today's date says so. */
+export function formatTime(
+  at: number,
+  now: number,
+  pattern: TimePattern = 'HH:mm',
+): string {
+  const moment = dayjs(at);
+  const time = moment.format(pattern);
+  const today = dayjs(now);
+  if (moment.isSame(today, 'day')) {
+    return time;
+  }
+  return moment.isSame(today.add(1, 'day'), 'day')
+    ? `${time} tomorrow`
+    : `${time} on ${moment.format('ddd D MMM')}`;
+}
