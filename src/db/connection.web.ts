@@ -1,0 +1,32 @@
+import { openAsync } from '@op-engineering/op-sqlite';
+import { DATABASE_FILE, type Connect, type Connection } from './types';
+
+/** Resolves to whether the lock was granted. It is then held for the life of the page. */
+const takeLock = (ifAvailable: boolean): Promise<boolean> =>
+  new Promise((resolve, reject) => {
+    navigator.locks
+      .request(DATABASE_FILE, { ifAvailable }, lock => {
+        resolve(lock !== null);
+        return lock && new Promise(() => {});
+      })
+      .catch(reject);
+  });
+
+// Only one tab can have the files open. The work starts on import, so that SQLite loads while the
+// rest of the app does.
+const isFirstTab: Promise<boolean> = takeLock(true);
+const opened: Promise<Connection> = isFirstTab.then(async first => {
+  if (!first) {
+    await takeLock(false);
+  }
+  const connection = await openAsync({ name: DATABASE_FILE });
+  navigator.storage.persist();
+  return connection;
+});
+
+export const connect: Connect = async onWait => {
+  if (!(await isFirstTab)) {
+    onWait();
+  }
+  return opened;
+};

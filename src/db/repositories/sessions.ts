@@ -1,0 +1,98 @@
+import { alertId, dueAtOf, freshMilestone } from '../../timing/milestones';
+import type { Damage } from '../../types/data';
+import {
+  MILESTONE_KINDS,
+  metaFieldSchema,
+  milestoneSchema,
+  sessionRowSchema,
+  type Milestone,
+  type Session,
+  type SessionRow,
+} from '../../types/session';
+import { metaFields, milestones, sessions } from '../schema';
+import type { Sql } from '../types';
+import { saveRows } from './rows';
+
+/** A pending milestone that disagrees with its session's timing would alert at the wrong time. */
+const agrees = (session: SessionRow, milestone: Milestone): boolean =>
+  milestone.id === alertId(session.id, milestone.kind) &&
+  (milestone.state !== 'pending' ||
+    milestone.dueAt === dueAtOf(session, milestone.kind));
+
+/** Every readable session in grid order. One bad detail or milestone does not cost the clock. */
+export async function loadSessions(
+  db: Sql,
+  now: number,
+): Promise<{ sessions: Session[]; damage: Damage[] }> {
+  const [sessionRows, detailRows, milestoneRows] = await Promise.all([
+    db.select().from(sessions).orderBy(sessions.sortIndex),
+    db.select().from(metaFields).orderBy(metaFields.position),
+    db.select().from(milestones),
+  ]);
+  const storedMilestones = new Map(milestoneRows.map(row => [row.id, row]));
+  const loaded = new Map<string, Session>();
+  const damage: Damage[] = [];
+
+  for (const stored of sessionRows) {
+    const row = sessionRowSchema.safeParse(stored).data;
+    if (!row) {
+      const title = String(stored.title).slice(0, 60);
+      damage.push({
+        message: `The session “${title}” could not be read and is not shown.`,
+        sessionId: stored.id,
+      });
+      continue;
+    }
+    loaded.set(row.id, {
+      ...row,
+      details: [],
+      milestones: MILESTONE_KINDS.map(kind => {
+        const milestone = milestoneSchema.safeParse(
+          storedMilestones.get(alertId(row.id, kind)),
+        ).data;
+        if (milestone && agrees(row, milestone)) {
+          return milestone;
+        }
+        damage.push({
+          message: `An alert of “${row.title}” could not be read, so it was worked out again.`,
+        });
+        return freshMilestone(row, kind, now);
+      }),
+    });
+  }
+
+  for (const stored of detailRows) {
+    const session = loaded.get(stored.sessionId);
+    const detail = metaFieldSchema.safeParse(stored).data;
+    if (detail) {
+      session?.details.push(detail);
+    } else if (session) {
+      damage.push({
+        message: `A detail of “${session.title}” could not be read and is not shown.`,
+      });
+    }
+  }
+  return { sessions: [...loaded.values()], damage };
+}
+
+export async function saveSessions(
+  db: Sql,
+  before: Session[],
+  after: Session[],
+): Promise<void> {
+  await saveRows(db, sessions, sessionRowSchema, before, after);
+  await saveRows(
+    db,
+    metaFields,
+    metaFieldSchema,
+    before.flatMap(session => session.details),
+    after.flatMap(session => session.details),
+  );
+  await saveRows(
+    db,
+    milestones,
+    milestoneSchema,
+    before.flatMap(session => session.milestones),
+    after.flatMap(session => session.milestones),
+  );
+}
