@@ -1,0 +1,120 @@
+import { alertId } from '../../timing/milestones';
+import { MILESTONE_KINDS } from '../../types/session';
+import { alertHeading } from './heading';
+import type { AlertScheduler, DeliveryListener, Trigger } from './types';
+
+const CHIME_MS = 1000;
+/** A longer delay overflows, and fires at once. */
+const LONGEST_TIMER_MS = 2 ** 31 - 1;
+
+interface Waiting extends Trigger {
+  phrase: string;
+  sound: boolean;
+}
+
+// A page cannot hand the system a trigger, so they wait here for as long as it is open.
+const waiting = new Map<string, Waiting>();
+const showing = new Map<string, Notification>();
+let listener: DeliveryListener | undefined;
+let timer: ReturnType<typeof setTimeout> | undefined;
+let lastShowFailed = false;
+
+/** Some mobile browsers have no Notification at all. */
+const permission = (): NotificationPermission =>
+  globalThis.Notification?.permission ?? 'denied';
+
+function deliver({ id, phrase, sound, ...alert }: Waiting): void {
+  waiting.delete(id);
+  if (document.hidden) {
+    listener?.(alert, CHIME_MS);
+  }
+  try {
+    // One that replaces another of the same tag would arrive without a sound.
+    showing.get(id)?.close();
+    const notification = new Notification(alertHeading(alert.dueAt), {
+      body: phrase,
+      tag: id,
+      silent: !sound,
+    });
+    notification.onclick = () => window.focus();
+    showing.set(id, notification);
+    lastShowFailed = false;
+  } catch {
+    lastShowFailed = true;
+  }
+}
+
+// A hidden tab slows timers that were set from other timers to one a minute. A message starts a
+// new chain.
+const channel = new MessageChannel();
+channel.port1.onmessage = () => {
+  clearTimeout(timer);
+  if (waiting.size > 0) {
+    const next = Math.min(...Array.from(waiting.values(), each => each.dueAt));
+    timer = setTimeout(review, Math.min(next - Date.now(), LONGEST_TIMER_MS));
+  }
+};
+
+/** Delivers what the wall clock has passed, and aims at the next. */
+function review(): void {
+  for (const each of waiting.values()) {
+    if (each.dueAt <= Date.now()) {
+      deliver(each);
+    }
+  }
+  channel.port2.postMessage(null);
+}
+
+export const scheduler: AlertScheduler = {
+  chimeMs: CHIME_MS,
+
+  async schedule(sessionId, kind, dueAt, phrase, { sound }) {
+    if (permission() !== 'granted') {
+      return null;
+    }
+    const id = alertId(sessionId, kind);
+    waiting.set(id, { id, sessionId, kind, dueAt, phrase, sound });
+    review();
+    return id;
+  },
+
+  async cancel(notificationId) {
+    waiting.delete(notificationId);
+    review();
+  },
+
+  async cancelAll(sessionId) {
+    for (const id of MILESTONE_KINDS.map(kind => alertId(sessionId, kind))) {
+      waiting.delete(id);
+      showing.get(id)?.close();
+      showing.delete(id);
+    }
+    review();
+  },
+
+  async triggers() {
+    // Timers stand still through sleep and ignore a changed clock. Each reconcile corrects them.
+    review();
+    return [...waiting.values()];
+  },
+
+  async problem() {
+    const granted = lastShowFailed ? 'failed' : null;
+    return ({ default: 'unasked', denied: 'denied', granted } as const)[
+      permission()
+    ];
+  },
+
+  async requestPermission() {
+    await Notification.requestPermission();
+  },
+
+  onDelivery(next) {
+    listener = next;
+  },
+
+  async onPermissionChange(onChange) {
+    const status = await navigator.permissions.query({ name: 'notifications' });
+    status.addEventListener('change', onChange);
+  },
+};

@@ -1,0 +1,38 @@
+import { Platform } from 'react-native';
+import { DEFAULT_WORDING, MILESTONES } from '../../constants/milestones';
+import { plainAlert } from './plainAlert';
+import type { PlatformNotes } from './types';
+
+const allowAlerts = 'Notifications are not allowed for this app.';
+
+const android: PlatformNotes = {
+  whenLocked: settings =>
+    `When locked, this device shows ${plainAlert(settings)} and ${
+      settings.speakEnabled ? 'speaks the whole phrase' : 'does not speak'
+    }.`,
+  volumeName: 'alarm volume',
+  allowAlerts,
+  installVoices: 'Voices are installed in Android’s text-to-speech settings.',
+};
+
+const ios: PlatformNotes = {
+  whenLocked(settings) {
+    const recorded = Object.values(MILESTONES).filter(
+      ({ wording }) => settings[wording] === DEFAULT_WORDING[wording],
+    );
+    if (!settings.speakEnabled || !settings.soundEnabled || !recorded.length) {
+      return `When locked, this device shows ${plainAlert(
+        settings,
+      )} and does not speak.`;
+    }
+    const reworded =
+      recorded.length < 3 ? ' (the plain sound for reworded alerts)' : '';
+    return `When locked, this device plays a fixed recording that cannot name the paper${reworded}, unless it is on silent.`;
+  },
+  volumeName: 'media volume',
+  allowAlerts,
+  installVoices:
+    'Voices are installed in Settings, Accessibility, Spoken Content, Voices.',
+};
+
+export const notes: PlatformNotes = Platform.OS === 'ios' ? ios : android;
