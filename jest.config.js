@@ -1,3 +1,9 @@
 module.exports = {
   preset: '@react-native/jest-preset',
+  testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dist/'],
+  // These packages ship as ES modules or untranspiled source.
+  transformIgnorePatterns: [
+    'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|@op-engineering|@sayem314|@reduxjs|react-redux|immer|uuid|p-limit|yocto-queue)/)',
+  ],
 };

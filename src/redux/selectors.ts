@@ -1,0 +1,32 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { isActive } from '../timing/formulas';
+import type { Session } from '../types/session';
+import type { Settings } from '../types/settings';
+import type { RootState } from './store';
+
+export const selectSessions = (state: RootState): Session[] =>
+  state.data.sessions;
+
+export const selectSettings = (state: RootState): Settings =>
+  state.data.settings;
+
+export const selectAnyRunning = (state: RootState): boolean =>
+  state.data.sessions.some(session => session.status === 'running');
+
+export const selectAnyActive = (state: RootState): boolean =>
+  state.data.sessions.some(isActive);
+
+/** When a milestone next falls due, or Infinity. */
+export const selectNextDueAt: (state: RootState) => number = createSelector(
+  selectSessions,
+  sessions =>
+    Math.min(
+      ...sessions
+        .filter(session => session.status === 'running')
+        .flatMap(session => session.milestones)
+        .map(
+          ({ state, dueAt }) =>
+            (state === 'pending' ? dueAt : null) ?? Infinity,
+        ),
+    ),
+);

@@ -1,0 +1,41 @@
+/** Records what it is asked to say. Each phrase takes `phraseMs`, unless `behave` says otherwise. */
+export function createRecordingSpeaker(phraseMs = 0) {
+  let timer;
+  let busy = false;
+
+  const speaker = {
+    calls: [],
+    overlaps: 0,
+    stops: 0,
+    /** May return 'hang' or 'throw' for a phrase. */
+    behave: _text => undefined,
+    spoken: () => speaker.calls.map(call => call.text),
+
+    language: () => 'en-GB',
+    voices: async () => [],
+    speak(text, options) {
+      speaker.overlaps += Number(busy);
+      speaker.calls.push({ text, at: Date.now(), ...options });
+      const behaviour = speaker.behave(text);
+      if (behaviour === 'throw') {
+        throw new Error('The engine crashed.');
+      }
+      busy = true;
+      return new Promise(resolve => {
+        const end = () => {
+          busy = false;
+          resolve();
+        };
+        if (behaviour !== 'hang') {
+          timer = phraseMs > 0 ? setTimeout(end, phraseMs) : end();
+        }
+      });
+    },
+    stop() {
+      clearTimeout(timer);
+      busy = false;
+      speaker.stops += 1;
+    },
+  };
+  return speaker;
+}
