@@ -1,9 +1,8 @@
-/**
- * @format
- */
-
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
+// Registers Android's background delivery handler, which must exist even when no screen does.
+import './src/launch';
 import App from './App';
-import { name as appName } from './app.json';
+import { name } from './app.json';
 
-AppRegistry.registerComponent(appName, () => App);
+AppRegistry.registerComponent(name, () => App);

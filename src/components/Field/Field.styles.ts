@@ -1,0 +1,23 @@
+import { TOUCH_TARGET } from '../../constants/layout';
+import { paletteSheet } from '../../hooks/usePalette';
+
+export const useStyles = paletteSheet(palette => ({
+  field: { gap: 4 },
+  shared: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 110,
+    alignSelf: 'flex-start',
+  },
+  input: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 12,
+    borderRadius: 12,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.page,
+    color: palette.text,
+    fontSize: 16,
+  },
+  invalid: { borderColor: palette.danger },
+}));

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Switch, View } from 'react-native';
+import { SWITCH_THUMB } from '../../constants/palette';
+import { usePalette } from '../../hooks/usePalette';
+import { input } from '../../services/input/input';
+import { common } from '../common.styles';
+import { Label } from '../Label/Label';
+import { PressRow } from './PressRow';
+
+interface Props {
+  name: string;
+  value: boolean;
+  disabled?: boolean;
+  onChange(value: boolean): void;
+}
+
+/** react-native-web has a second prop for the thumb of a switch that is on. */
+const THUMB = { thumbColor: SWITCH_THUMB, activeThumbColor: SWITCH_THUMB };
+
+/** The whole row is the switch, so that it is easy to hit. */
+export function SwitchRow({
+  name,
+  value,
+  disabled,
+  onChange,
+}: Props): ReactElement {
+  const { accent, border } = usePalette();
+  return (
+    <PressRow
+      role="switch"
+      aria-label={name}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+    >
+      <Label style={common.fill}>{name}</Label>
+      <View {...input.decorative}>
+        <Switch
+          value={value}
+          trackColor={{ false: border, true: accent }}
+          {...THUMB}
+        />
+      </View>
+    </PressRow>
+  );
+}

@@ -1,0 +1,19 @@
+import { useSelector } from 'react-redux';
+import { selectSessions, selectSettings } from '../redux/selectors';
+import type { DeviceState } from '../redux/slices/device';
+import type { RootState } from '../redux/store';
+import type { Session } from '../types/session';
+import type { Settings } from '../types/settings';
+
+export const useSessions = (): Session[] => useSelector(selectSessions);
+
+export const useSession = (id?: string): Session | undefined =>
+  useSelector((state: RootState) =>
+    selectSessions(state).find(session => session.id === id),
+  );
+
+export const useSettings = (): Settings => useSelector(selectSettings);
+
+export const useDevice = <Key extends keyof DeviceState>(
+  key: Key,
+): DeviceState[Key] => useSelector((state: RootState) => state.device[key]);

@@ -1,0 +1,36 @@
+import { useLayoutEffect, type ReactElement } from 'react';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
+import { ConfirmHost } from '../components/Overlay/ConfirmHost';
+import { ToastHost } from '../components/Overlay/ToastHost';
+import { SchemeContext } from '../hooks/usePalette';
+import { useDevice, useSettings } from '../hooks/useStore';
+import { StorageScreen } from '../screens/Storage/StorageScreen';
+import { Screens } from './Screens';
+
+/** Draws nothing until the database has answered, so that the other theme never flashes. */
+export function Shell(): ReactElement {
+  const storage = useDevice('storage');
+  const { theme } = useSettings();
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = theme === 'system' ? system : theme;
+  // The keyboard, scroll bars and other parts that the system draws follow this.
+  useLayoutEffect(
+    () => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+    [theme],
+  );
+
+  return (
+    <SchemeContext value={scheme}>
+      <StatusBar
+        barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      <ConfirmHost>
+        {storage === 'open' && <Screens />}
+        {storage !== 'open' && storage !== 'opening' && (
+          <StorageScreen phase={storage} />
+        )}
+      </ConfirmHost>
+      <ToastHost />
+    </SchemeContext>
+  );
+}

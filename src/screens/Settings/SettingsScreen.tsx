@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button/Button';
+import { Chips } from '../../components/Chips/Chips';
+import { Block, Group } from '../../components/Group/Group';
+import { SwitchRow } from '../../components/Group/SwitchRow';
+import { Label } from '../../components/Label/Label';
+import { Column } from '../../components/Screen/Column';
+import { Screen } from '../../components/Screen/Screen';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useSessions, useSettings } from '../../hooks/useStore';
+import { runtime } from '../../launch';
+import type { ScreenProps } from '../../navigation/routes';
+import { notes } from '../../services/notes/notes';
+import { MILESTONE_KINDS } from '../../types/session';
+import { plural } from '../../utils/format';
+import { VoiceGroup } from './VoiceGroup';
+import { WordingField } from './WordingField';
+
+const THEME_NAMES = { light: 'Light', dark: 'Dark', system: 'System' };
+
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>): ReactElement {
+  const settings = useSettings();
+  const finished = useSessions().filter(
+    session => session.status === 'finished',
+  );
+  const confirm = useConfirm();
+  const { changeSettings, remove } = runtime.commands;
+
+  // Only those that were counted go, even if another finishes while the question is open.
+  async function deleteFinished(): Promise<void> {
+    const question = {
+      title: `Delete ${plural(finished.length, 'finished session')}?`,
+      detail: 'This cannot be undone. Other sessions stay.',
+      accept: 'Delete',
+    };
+    if (await confirm(question)) {
+      await remove(finished.map(session => session.id));
+    }
+  }
+
+  return (
+    <Screen title="Settings" onBack={navigation.goBack}>
+      <Column>
+        <Group heading="Alerts">
+          <SwitchRow
+            name="Spoken alerts"
+            value={settings.speakEnabled}
+            onChange={speakEnabled => changeSettings({ speakEnabled })}
+          />
+          <SwitchRow
+            name="Notification sound"
+            value={settings.soundEnabled}
+            onChange={soundEnabled => changeSettings({ soundEnabled })}
+          />
+          <Block>
+            <Label kind="soft">{notes.whenLocked(settings)}</Label>
+          </Block>
+        </Group>
+        <VoiceGroup onChoose={() => navigation.navigate('Voices')} />
+        <Group heading="Wording">
+          <Block>
+            <Label kind="soft">
+              {
+                '{title} becomes the session’s title and group. Leave a field blank for the default.'
+              }
+            </Label>
+          </Block>
+          {MILESTONE_KINDS.map(kind => (
+            <WordingField key={kind} kind={kind} />
+          ))}
+        </Group>
+        <Group heading="Screen">
+          <Block>
+            <Label>Theme</Label>
+            <Chips
+              label="Theme"
+              names={THEME_NAMES}
+              value={settings.theme}
+              onChange={theme => changeSettings({ theme })}
+            />
+          </Block>
+          <SwitchRow
+            name="Keep the screen awake while sessions run"
+            value={settings.keepAwake}
+            onChange={keepAwake => changeSettings({ keepAwake })}
+          />
+        </Group>
+        <Button
+          name="Delete all finished sessions"
+          look="danger"
+          disabled={finished.length === 0}
+          onPress={deleteFinished}
+        />
+      </Column>
+    </Screen>
+  );
+}

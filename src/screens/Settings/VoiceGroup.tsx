@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { Block, Group } from '../../components/Group/Group';
+import { PressRow } from '../../components/Group/PressRow';
+import { SliderRow } from '../../components/Group/SliderRow';
+import { Label } from '../../components/Label/Label';
+import { useSettings } from '../../hooks/useStore';
+import { useVoices } from '../../hooks/useVoices';
+import { runtime } from '../../launch';
+import { notes } from '../../services/notes/notes';
+import { SYSTEM_DEFAULT } from '../../services/speech/voiceList';
+import { SPEECH_RATE, SPEECH_VOLUME } from '../../types/settings';
+import { SampleControls } from './SampleControls';
+
+export function VoiceGroup({ onChoose }: { onChoose(): void }): ReactElement {
+  const { voiceId, speechRate, speechVolume, phrase5 } = useSettings();
+  const { options, state } = useVoices();
+  const { changeSettings } = runtime.commands;
+  const chosen = options.find(option => option.id === voiceId);
+  const label =
+    chosen?.label ?? (state === 'loading' ? 'Loading…' : SYSTEM_DEFAULT.label);
+  return (
+    <Group heading="Voice">
+      <PressRow role="button" aria-label={`Voice, ${label}`} onPress={onChoose}>
+        <Label>Voice</Label>
+        <Label kind="strong">{`${label}  ›`}</Label>
+      </PressRow>
+      {!chosen && state !== 'loading' && (
+        <Block>
+          <Label kind="error">
+            The saved voice is no longer available, so the system default
+            speaks.
+          </Label>
+        </Block>
+      )}
+      <SliderRow
+        name="Speech rate"
+        range={SPEECH_RATE}
+        value={speechRate}
+        format={rate => `${rate.toFixed(1)}×`}
+        onSave={rate => changeSettings({ speechRate: rate })}
+      />
+      <SliderRow
+        name="Volume"
+        range={SPEECH_VOLUME}
+        value={speechVolume}
+        note={`Relative to the device’s ${notes.volumeName}. 0% is silent.`}
+        format={volume => `${Math.round(volume * 100)}%`}
+        onSave={volume => changeSettings({ speechVolume: volume })}
+      />
+      <Block>
+        <SampleControls name="Test" wording={phrase5} />
+      </Block>
+    </Group>
+  );
+}

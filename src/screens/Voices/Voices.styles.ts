@@ -1,0 +1,20 @@
+import { paletteSheet } from '../../hooks/usePalette';
+
+export const useStyles = paletteSheet(palette => ({
+  list: {
+    flexGrow: 0,
+    borderRadius: 16,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  divided: { borderTopWidth: 1, borderTopColor: palette.border },
+  dot: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    borderWidth: 2,
+    borderColor: palette.softText,
+  },
+  chosen: { borderWidth: 7, borderColor: palette.accent },
+}));

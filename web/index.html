@@ -1,0 +1,42 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>Exam Timer Tracker</title>
+    <link rel="icon" href="../assets/icon.svg" />
+    <link
+      rel="preload"
+      as="font"
+      href="../assets/bundled/fonts/RobotoCondensed-Bold.ttf"
+      crossorigin
+    />
+    <style>
+      @font-face {
+        font-family: RobotoCondensed-Bold;
+        src: url('../assets/bundled/fonts/RobotoCondensed-Bold.ttf');
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      #root {
+        display: flex;
+      }
+      /* A tick then lays out the digits alone, and not the page around them. */
+      [role='timer'] {
+        contain: strict;
+      }
+    </style>
+    <script type="module" src="./main.ts"></script>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,2 @@
+/// <reference types="vite/client" />
+export { default } from '@sqlite.org/sqlite-wasm/sqlite3.wasm?url';
