@@ -1,0 +1,87 @@
+import { chromium } from '@playwright/test';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { findChromium } from '../../scripts/chromium.mjs';
+import { at } from './clock';
+import { installFakes, VOICES } from './fakes';
+
+const FLAGS = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--no-first-run',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+];
+
+/** A browser profile on disk, which outlives the browsers that are launched on it. */
+export async function createDevice(url) {
+  const profile = await mkdtemp(join(tmpdir(), 'exam-timer-'));
+  /** Every address requested, and every uncaught error, over all launches. */
+  const requests = [];
+  const errors = [];
+  let context;
+  let pid;
+
+  /**
+   * Starts the browser and opens the app. The clock runs on from `time`; `time: null` leaves the
+   * real clock, and `voices: null` the real speech. Other options go to Playwright.
+   */
+  async function launch({
+    time = '09:00',
+    permission = 'granted',
+    voices = VOICES,
+    path = '',
+    args = [],
+    ...options
+  } = {}) {
+    context = await chromium.launchPersistentContext(profile, {
+      executablePath: findChromium(),
+      args: [...FLAGS, ...args],
+      locale: 'en-GB',
+      timezoneId: 'UTC',
+      viewport: { width: 1024, height: 768 },
+      ...options,
+    });
+    context.setDefaultTimeout(15_000);
+    context.on('request', request => requests.push(request.url()));
+    context.on('weberror', event => errors.push(event.error().message));
+    const devtools = await context.browser().newBrowserCDPSession();
+    const { processInfo } = await devtools.send('SystemInfo.getProcessInfo');
+    pid = processInfo.find(each => each.type === 'browser').id;
+
+    if (time) {
+      await context.clock.install({ time: at(time) });
+    }
+    await context.addInitScript(installFakes, { permission, voices });
+    const [page] = context.pages();
+    await page.goto(url + path);
+    return page;
+  }
+
+  async function close() {
+    await context?.close();
+    context = undefined;
+  }
+
+  /** SIGKILL to the browser's whole process group, so that nothing is left to flush a file. */
+  async function kill() {
+    const closed = context.waitForEvent('close');
+    context = undefined;
+    process.kill(process.platform === 'win32' ? pid : -pid, 'SIGKILL');
+    await closed;
+  }
+
+  async function reopen(options) {
+    await close();
+    return launch(options);
+  }
+
+  async function dispose() {
+    await close();
+    await rm(profile, { recursive: true, force: true, maxRetries: 5 });
+  }
+
+  return { launch, kill, close, reopen, dispose, requests, errors };
+}

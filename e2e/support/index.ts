@@ -1,0 +1,33 @@
+import { test as base, expect } from '@playwright/test';
+import { createDevice } from './device';
+import { serveBuild } from './server';
+
+export * from './clock';
+export * from './fakes';
+export * from './screens';
+export { expect };
+
+export const test = base.extend({
+  server: [
+    async ({}, provide) => {
+      const server = await serveBuild();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** A fresh install, not yet launched. An uncaught error in the page fails the test. */
+  async device({ server }, provide) {
+    await server.start();
+    const device = await createDevice(server.url);
+    await provide(device);
+    await device.dispose();
+    expect(device.errors).toEqual([]);
+  },
+
+  /** The app on a fresh install, its clock running from 09:00. */
+  async page({ device }, provide) {
+    await provide(await device.launch());
+  },
+});
