@@ -1,0 +1,86 @@
+#!/usr/bin/env node
+import { existsSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { parseArgs } from 'node:util';
+import sirv from 'sirv';
+
+const HOST = '127.0.0.1';
+// The browser keeps one database for each address, so a taken port is never swapped for another.
+const DEFAULT_PORT = '4173';
+const BUILD = fileURLToPath(new URL('../dist', import.meta.url));
+const USAGE = `Usage: exam-timer-tracker [--port NUMBER]
+
+Serves the app to this computer only, on port ${DEFAULT_PORT} unless told otherwise.
+Use the same port each time: the browser keeps separate sessions for each.`;
+
+/**
+ * @param {string} reason
+ * @returns {never}
+ */
+function refuse(reason) {
+  console.error(reason);
+  process.exit(1);
+}
+
+function readOptions() {
+  try {
+    return parseArgs({
+      options: {
+        port: { type: 'string', default: DEFAULT_PORT },
+        help: { type: 'boolean', short: 'h' },
+      },
+    }).values;
+  } catch (error) {
+    refuse(`${error instanceof Error ? error.message : error}\n\n${USAGE}`);
+  }
+}
+
+/** @param {string} text */
+function parsePort(text) {
+  const port = Number(text);
+  if (!/^\d+$/.test(text) || port < 1 || port > 65535) {
+    refuse(`The port must be a whole number from 1 to 65535, not "${text}".`);
+  }
+  return port;
+}
+
+/** @param {number} port */
+function serve(port) {
+  if (!existsSync(join(BUILD, 'index.html'))) {
+    refuse('The app has not been built. Run "npm run build:web" first.');
+  }
+  const address = `http://${HOST}:${port}/`;
+  const files = sirv(BUILD, {
+    // Looks files up on each request, so that a rebuild or an upgrade needs no restart.
+    dev: true,
+    etag: true,
+    setHeaders(response, path) {
+      // The name of each file under /assets holds a hash of its content.
+      if (path.startsWith('/assets/')) {
+        response.setHeader('Cache-Control', 'max-age=31536000, immutable');
+      }
+    },
+  });
+  createServer(files)
+    .on('error', error =>
+      refuse(
+        'code' in error && error.code === 'EADDRINUSE'
+          ? `Port ${port} is already in use. If the app is already running, open ${address}\n` +
+              'Otherwise stop the program that holds the port. You can choose another with --port, ' +
+              `but it will not show the sessions saved on port ${port}.`
+          : `Cannot serve on port ${port}: ${error.message}`,
+      ),
+    )
+    .listen(port, HOST, () =>
+      console.log(`Exam Timer Tracker is at ${address} (Ctrl+C to stop)`),
+    );
+}
+
+const { help, port } = readOptions();
+if (help) {
+  console.log(USAGE);
+} else {
+  serve(parsePort(port));
+}
