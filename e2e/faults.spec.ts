@@ -1,0 +1,147 @@
+import fc from 'fast-check';
+import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  addSession,
+  at,
+  button,
+  card,
+  cards,
+  expect,
+  expectStatus,
+  field,
+  holdAt,
+  notifications,
+  openDetail,
+  setHidden,
+  spoken,
+  start,
+  test,
+} from './support';
+import { storedRows } from './support/storedRows';
+
+const KILLS = Number(process.env.KILLS ?? 3);
+/** From the press of Save to the kill: before, during and after the write. */
+const KILL_DELAYS_MS = fc.sample(fc.noBias(fc.nat(80)), {
+  seed: 1,
+  numRuns: KILLS,
+});
+
+const PAPERS = `
+  select title, value, (select count(*) from milestones where session_id = sessions.id)
+  from sessions left join meta_fields on session_id = sessions.id
+  order by sort_index`;
+
+test('a kill while editing loses no acknowledged change, and leaves no half of one', async ({
+  device,
+}) => {
+  test.setTimeout(60_000 + KILLS * 30_000);
+  const kept = [];
+  let page = await device.launch();
+
+  for (const [round, delay] of KILL_DELAYS_MS.entries()) {
+    const before = [`Draft ${round}`, 'Row A', 3];
+    const after = [`Paper ${round}`, 'Row B', 3];
+    await addSession(page, {
+      title: before[0],
+      hours: 1,
+      details: [['Seats', before[1]]],
+    });
+    await openDetail(page, before[0]);
+    await button(page, 'Edit').click();
+    await field(page, 'Title').fill(after[0]);
+    await field(page, 'Detail value').fill(after[1]);
+
+    // The page reports the new card itself, since polling for it would be slower than the kill.
+    let acknowledged = false;
+    page.on('console', message => {
+      acknowledged ||= message.text() === after[0];
+    });
+    await card(page, before[0]).evaluate((element, title) => {
+      new MutationObserver(
+        () => element.textContent.includes(title) && console.info(title),
+      ).observe(element, {
+        subtree: true,
+        childList: true,
+        characterData: true,
+      });
+    }, after[0]);
+    await button(page, 'Save').dispatchEvent('click');
+    await sleep(delay);
+    await device.kill();
+
+    page = await device.launch();
+    await expect(cards(page)).toHaveCount(round + 1);
+    expect(await storedRows(page, 'pragma integrity_check')).toEqual([['ok']]);
+    const rows = await storedRows(page, PAPERS);
+    const edited = rows.pop();
+    expect(rows).toEqual(kept);
+    expect(acknowledged ? [after] : [before, after]).toContainEqual(edited);
+    await expect(card(page, edited[0])).toBeVisible();
+    kept.push(edited);
+  }
+});
+
+test('a second tab says why it waits, and takes over when the first closes', async ({
+  page,
+  server,
+}) => {
+  await start(await addSession(page, { title: 'Maths', hours: 1 }));
+  const second = await page.context().newPage();
+  await second.goto(server.url);
+  await expect(second.getByText(/another tab/i).first()).toBeVisible();
+  await expect(cards(second)).toHaveCount(0);
+
+  await addSession(page, { title: 'Physics', hours: 1 });
+  await page.close();
+  await expectStatus(card(second, 'Maths'), 'Running');
+  await start(card(second, 'Physics'));
+  await expect(second.getByText(/another tab/i)).toHaveCount(0);
+});
+
+test('timing, saving and speech need no server, and no other origin is asked', async ({
+  device,
+  server,
+}) => {
+  const page = await device.launch({ time: '08:45' });
+  await expect(page.getByText('No sessions yet')).toBeVisible();
+  await server.stop();
+
+  const session = await addSession(page, { title: 'Maths', minutes: 6 });
+  await holdAt(page, '09:00');
+  await start(session);
+  await holdAt(page, '09:01');
+  await expect(session.getByTestId('session-clock')).toHaveText('00:05:00');
+  await page.clock.resume();
+  await expect
+    .poll(() => spoken(page))
+    .toEqual(['Maths, five minutes remaining']);
+  await button(page, 'Settings').click();
+  await button(page, 'Test').click();
+  await expect.poll(() => spoken(page)).toHaveLength(2);
+
+  await server.start();
+  const reopened = await device.reopen({ time: '09:02' });
+  await expectStatus(card(reopened, 'Maths'), 'Running');
+  const origins = new Set(device.requests.map(url => new URL(url).origin));
+  expect([...origins]).toEqual([new URL(server.url).origin]);
+});
+
+test('a hidden tab still alerts after the computer has slept', async ({
+  device,
+}) => {
+  const page = await device.launch({ time: '08:45' });
+  const session = await addSession(page, { title: 'Maths', hours: 1 });
+  await holdAt(page, '09:00');
+  await start(session);
+  await setHidden(page, true);
+  await page.clock.runFor(5000);
+
+  // Sleep moves the wall clock on while timers stand still.
+  await page.clock.setSystemTime(at('09:29:58'));
+  await page.clock.resume();
+  const phrase = 'Maths, thirty minutes remaining';
+  await expect
+    .poll(() => notifications(page))
+    .toMatchObject([{ body: phrase }]);
+  await expect.poll(() => spoken(page)).toEqual([phrase]);
+});
