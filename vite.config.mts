@@ -45,6 +45,9 @@ export default defineConfig({
     emptyOutDir: true,
     chunkSizeWarningLimit: 1200,
     // Some React Native libraries publish JSX in .js files.
-    rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
+    rolldownOptions: {
+      moduleTypes: { '.js': 'jsx' },
+      checks: { moduleLevelDirective: false },
+    },
   },
 });

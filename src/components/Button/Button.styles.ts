@@ -15,6 +15,8 @@ export const useStyles = paletteSheet(palette => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
+  /** Lets four chips share a small phone's row. */
+  chip: { paddingHorizontal: 4 },
   filled: { backgroundColor: palette.accent, borderColor: palette.accent },
   text: {
     color: palette.text,

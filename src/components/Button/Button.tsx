@@ -40,6 +40,7 @@ export function Button({
       onPress={repeatable ? onPress : once}
       style={({ pressed }) => [
         styles.pill,
+        rest.role === 'radio' && styles.chip,
         look === 'filled' && styles.filled,
         grow && common.grow,
         pressed && common.pressed,

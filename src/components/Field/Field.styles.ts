@@ -19,5 +19,10 @@ export const useStyles = paletteSheet(palette => ({
     color: palette.text,
     fontSize: 16,
   },
+  locked: {
+    borderStyle: 'dashed',
+    backgroundColor: palette.card,
+    color: palette.softText,
+  },
   invalid: { borderColor: palette.danger },
 }));

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
-import { common } from '../common.styles';
 import { Label } from '../Label/Label';
 import { useStyles } from './Field.styles';
 
@@ -21,6 +20,7 @@ export function Field({ name, error, beside, ...input }: Props): ReactElement {
       <TextInput
         aria-label={name}
         aria-invalid={error !== undefined}
+        aria-disabled={input.readOnly}
         autoComplete="off"
         autoCorrect={false}
         disableFullscreenUI
@@ -28,7 +28,7 @@ export function Field({ name, error, beside, ...input }: Props): ReactElement {
         style={[
           styles.input,
           error !== undefined && styles.invalid,
-          input.readOnly && common.disabled,
+          input.readOnly && styles.locked,
         ]}
         {...input}
       />

@@ -28,6 +28,7 @@ export function SampleControls({
           name={name}
           context={context}
           look={context ? 'plain' : 'filled'}
+          grow
           repeatable
           onPress={() => play(wording)}
         />
