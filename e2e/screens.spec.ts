@@ -1,0 +1,114 @@
+import { fillHall } from './hall';
+import {
+  addSession,
+  at,
+  button,
+  card,
+  cards,
+  expect,
+  expectStatus,
+  field,
+  holdAt,
+  openDetail,
+  outwaitDoubleTap,
+  radio,
+  start,
+  test,
+} from './support';
+
+test('a double tap acts once', async ({ page }) => {
+  await button(page, 'New session').click();
+  await field(page, 'Title').fill('Maths');
+  await field(page, 'Hours').fill('1');
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await button(page, 'Save').dblclick({ delay: 100 });
+  await expect(card(page, 'Maths')).toBeVisible();
+  await button(page, 'Start').dblclick({ delay: 100 });
+  await openDetail(page, 'Maths');
+  await expect(page.getByTestId('detail-status')).toHaveText('Running');
+  await button(page, 'Duplicate').dblclick({ delay: 100 });
+  await expect(page.getByTestId('session-status')).toHaveText([
+    'Running',
+    'Ready',
+  ]);
+});
+
+test('the form names each fault, and asks before losing what was typed', async ({
+  page,
+}) => {
+  await button(page, 'Add a session').click();
+  await field(page, 'Minutes').fill('12.5');
+  await expect(page.getByText('Title is required.')).toBeVisible();
+  await expect(page.getByText(/Minutes must be a whole number/)).toBeVisible();
+  await expect(button(page, 'Save')).toBeDisabled();
+  await button(page, 'Back').click();
+  await page.getByTestId('confirm-cancel').click();
+  await expect(field(page, 'Minutes')).toHaveValue('12.5');
+  await outwaitDoubleTap(page);
+  await button(page, 'Back').click();
+  await page.getByTestId('confirm-accept').click();
+  await expect(page.getByText('No sessions yet')).toBeVisible();
+});
+
+test('deleting all finished sessions gives the count and spares the rest', async ({
+  page,
+}) => {
+  await fillHall(page);
+  await button(page, 'Settings').click();
+  await button(page, 'Delete all finished sessions').click();
+  await expect(page.getByText('Delete 1 finished session?')).toBeVisible();
+  await page.getByTestId('confirm-accept').click();
+  await button(page, 'Back').click();
+  await expect(cards(page)).toHaveCount(5);
+  await expect(card(page, 'Music theory')).toHaveCount(0);
+});
+
+test('a 21st start is refused, and "Start all ready" is all or nothing', async ({
+  page,
+}) => {
+  for (let n = 1; n <= 20; n++) {
+    await addSession(page, { title: `Paper ${n}`, hours: 1 });
+  }
+  await button(page, 'Start all ready').click();
+  await expectStatus(card(page, 'Paper 20'), 'Running');
+  const last = await addSession(page, { title: 'Paper 21', hours: 1 });
+  await expect(last).toBeInViewport();
+  await button(page, 'Start all ready').click();
+  await expect(page.getByText('Finish a session first')).toBeVisible();
+  await expectStatus(last, 'Ready');
+});
+
+test('a changed device clock moves the time left, and a toast says by how much', async ({
+  page,
+}) => {
+  const session = await addSession(page, { title: 'Maths', hours: 1 });
+  await holdAt(page, '09:10');
+  await start(session);
+  await page.clock.runFor(2000);
+  await page.clock.setSystemTime(at('09:20:02'));
+  await page.clock.runFor(1000);
+  await expect(page.getByText('Device time changed')).toBeVisible();
+  await expect(page.getByText(/forward by 10 minutes/)).toBeVisible();
+  await expect(session.getByTestId('session-clock')).toHaveText('00:49:57');
+});
+
+test('a cut in extra time that would end the session asks first', async ({
+  page,
+}) => {
+  const session = await addSession(page, {
+    title: 'Maths',
+    minutes: 20,
+    extra: '+50%',
+  });
+  await holdAt(page, '09:10');
+  await start(session);
+  await holdAt(page, '09:32');
+  await openDetail(page, 'Maths');
+  await radio(page, 'None').click();
+  await page.getByTestId('confirm-cancel').click();
+  await expect(page.getByTestId('detail-clock')).toHaveText('00:08:00');
+  await radio(page, 'None').click();
+  await page.getByTestId('confirm-accept').click();
+  await expect(page.getByTestId('detail-status')).toHaveText('Finished');
+  await expect(page.getByTestId('milestone-end')).toHaveText('Skipped');
+});

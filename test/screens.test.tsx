@@ -1,0 +1,64 @@
+// The screens on React Native's own components, which the browser tests never load.
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+import App from '../App';
+import { runtime } from '../src/launch';
+import { speaker } from '../src/services/speech/speaker';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('../src/services/keepAwake/keepAwake', () => ({ setKeepAwake() {} }));
+jest.mock('../src/services/alerts/scheduler', () => ({
+  scheduler: require('../src/testing/memoryScheduler').createMemoryScheduler(),
+}));
+jest.mock('../src/services/speech/speaker', () => ({
+  speaker: require('../src/testing/recordingSpeaker').createRecordingSpeaker(),
+}));
+jest.mock('../src/db/connection', () => ({
+  connect: async () =>
+    (
+      await require('../src/testing/memoryDatabase').createMemoryDatabase()
+    ).connect(),
+}));
+
+const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));
+
+async function press(name) {
+  fireEvent.press(screen.getByRole('button', { name }), {
+    nativeEvent: { pageX: 0, pageY: 0 },
+  });
+  await wait(1000);
+}
+
+test('a session is made, run and displayed, and a screen reader can set the rate', async () => {
+  await runtime.commands.changeSettings({ theme: 'dark' });
+  jest.useFakeTimers({ now: new Date(2030, 5, 3, 9) });
+  render(<App />);
+  await press('Add a session');
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Maths');
+  fireEvent.changeText(screen.getByLabelText('Minutes'), '90');
+  await press('Save');
+  await press('Start, Maths');
+  expect(screen.getByTestId('session-clock')).toHaveTextContent('01:29:59');
+  expect(screen.getByTestId('session-end')).toHaveTextContent('Ends 10:30');
+
+  await press('Open, Maths');
+  await press('Display');
+  expect(screen.getByTestId('display-clock')).toHaveTextContent('01:29:57');
+  await press('Exit display');
+  await press('Back');
+
+  await press('Settings');
+  fireEvent(screen.getByLabelText('Speech rate'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  await wait(0);
+  await press('Test');
+  expect(speaker.calls).toMatchObject([
+    { text: 'Maths, five minutes remaining', rate: 1.1 },
+  ]);
+  await press('Voice, System default');
+  expect(screen.getByRole('radio', { name: 'System default' })).toBeChecked();
+}, 120_000);
