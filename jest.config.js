@@ -1,6 +1,8 @@
 module.exports = {
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+  // A first run compiles React Native inside whichever test loads it.
+  testTimeout: 120_000,
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dist/'],
   // These packages ship as ES modules or untranspiled source.
   transformIgnorePatterns: [
