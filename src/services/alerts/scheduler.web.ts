@@ -4,8 +4,8 @@ import { alertHeading } from './heading';
 import type { AlertScheduler, DeliveryListener, Trigger } from './types';
 
 const CHIME_MS = 1000;
-/** A longer delay overflows, and fires at once. */
-const LONGEST_TIMER_MS = 2 ** 31 - 1;
+/** Timers stand still through sleep, so the wall clock is consulted at least this often. */
+const LONGEST_TIMER_MS = 5000;
 
 interface Waiting extends Trigger {
   phrase: string;
@@ -93,7 +93,7 @@ export const scheduler: AlertScheduler = {
   },
 
   async triggers() {
-    // Timers stand still through sleep and ignore a changed clock. Each reconcile corrects them.
+    // A changed clock leads to a reconcile, which aims the timer afresh here.
     review();
     return [...waiting.values()];
   },
