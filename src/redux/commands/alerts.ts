@@ -50,8 +50,8 @@ export function createAlerts(
       }),
   );
 
-  async function reconcile(rebuild: boolean): Promise<void> {
-    const alertProblem = await reconciler.reconcile(rebuild);
+  async function reconcile(afresh: boolean): Promise<void> {
+    const alertProblem = await reconciler.reconcile(afresh);
     store.dispatch(deviceChanged({ alertProblem }));
   }
 
