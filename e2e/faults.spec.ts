@@ -20,11 +20,10 @@ import {
 import { storedRows } from './support/storedRows';
 
 const KILLS = Number(process.env.KILLS ?? 3);
-/** From the press of Save to the kill: before, during and after the write. */
-const KILL_DELAYS_MS = fc.sample(fc.noBias(fc.nat(80)), {
-  seed: 1,
-  numRuns: KILLS,
-});
+/** From Save to the kill: 10 to 640 ms, spread to straddle the write on fast and slow machines. */
+const KILL_DELAYS_MS = fc
+  .sample(fc.noBias(fc.nat(60)), { seed: 1, numRuns: KILLS })
+  .map(step => Math.round(10 * 2 ** (step / 10)));
 
 const PAPERS = `
   select title, value, (select count(*) from milestones where session_id = sessions.id)
