@@ -1,4 +1,4 @@
-import { alertId, dueAtOf, freshMilestone } from '../../timing/milestones';
+import { freshMilestone } from '../../timing/milestones';
 import type { Damage } from '../../types/data';
 import {
   MILESTONE_KINDS,
@@ -7,17 +7,18 @@ import {
   sessionRowSchema,
   type Milestone,
   type Session,
-  type SessionRow,
 } from '../../types/session';
 import { metaFields, milestones, sessions } from '../schema';
 import type { Sql } from '../types';
 import { saveRows } from './rows';
 
-/** A pending milestone that disagrees with its session's timing would alert at the wrong time. */
-const agrees = (session: SessionRow, milestone: Milestone): boolean =>
-  milestone.id === alertId(session.id, milestone.kind) &&
-  (milestone.state !== 'pending' ||
-    milestone.dueAt === dueAtOf(session, milestone.kind));
+/** A pending milestone that disagrees with its session would alert at the wrong time, or never. */
+const agrees = (stored: Milestone, fresh: Milestone): boolean =>
+  stored.sessionId === fresh.sessionId &&
+  stored.kind === fresh.kind &&
+  (stored.state !== 'pending' ||
+    (stored.dueAt === fresh.dueAt &&
+      stored.notificationId === fresh.notificationId));
 
 /** Every readable session in grid order. One bad detail or milestone does not cost the clock. */
 export async function loadSessions(
@@ -47,16 +48,17 @@ export async function loadSessions(
       ...row,
       details: [],
       milestones: MILESTONE_KINDS.map(kind => {
+        const fresh = freshMilestone(row, kind, now);
         const milestone = milestoneSchema.safeParse(
-          storedMilestones.get(alertId(row.id, kind)),
+          storedMilestones.get(fresh.id),
         ).data;
-        if (milestone && agrees(row, milestone)) {
+        if (milestone && agrees(milestone, fresh)) {
           return milestone;
         }
         damage.push({
           message: `An alert of “${row.title}” could not be read, so it was worked out again.`,
         });
-        return freshMilestone(row, kind, now);
+        return fresh;
       }),
     });
   }
