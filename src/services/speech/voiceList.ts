@@ -23,8 +23,8 @@ export const SYSTEM_DEFAULT: VoiceOption = {
   words: 'system default',
 };
 
-function optionsFor(tag: string, name: string, voices: Voice[]): VoiceOption[] {
-  const languageWords = fold(`${tag} ${name}`);
+function optionsFor(name: string, voices: Voice[]): VoiceOption[] {
+  const languageWords = fold(name);
   // The system's order can differ between launches, and "voice 2" must stay the same voice.
   return voices
     .sort((a, b) => compare(a.name ?? a.id, b.name ?? b.id))
@@ -35,7 +35,7 @@ function optionsFor(tag: string, name: string, voices: Voice[]): VoiceOption[] {
       return {
         id: voice.id,
         label: `${name}, ${own}`,
-        words: `${languageWords} ${fold(own)}`,
+        words: `${voice.language.toLowerCase()} ${languageWords} ${fold(own)}`,
       };
     });
 }
@@ -43,20 +43,23 @@ function optionsFor(tag: string, name: string, voices: Voice[]): VoiceOption[] {
 /** "System default", then the device's language, then the others by language. */
 export const listVoices = lruMemoize(
   (voices: Voice[], deviceLanguage: string): VoiceOption[] => {
-    const byTag = new Map<string, Voice[]>();
+    // By name and not by tag: two tags can share a name, and their voices must not share a number.
+    const names = new Map<string, string>();
+    const byName = new Map<string, Voice[]>();
     for (const voice of voices) {
-      const group = byTag.get(voice.language) ?? [];
-      byTag.set(voice.language, group);
+      const name = names.get(voice.language) ?? languageName(voice.language);
+      names.set(voice.language, name);
+      const group = byName.get(name) ?? [];
+      byName.set(name, group);
       group.push(voice);
     }
-    const groups = Array.from(byTag, ([tag, group]) => ({
-      tag,
+    const groups = Array.from(byName, ([name, group]) => ({
+      name,
       group,
-      name: languageName(tag),
-      near: closeness(tag, deviceLanguage),
+      near: closeness(group[0]?.language ?? '', deviceLanguage),
     })).sort((a, b) => b.near - a.near || compare(fold(a.name), fold(b.name)));
     return [SYSTEM_DEFAULT].concat(
-      ...groups.map(({ tag, name, group }) => optionsFor(tag, name, group)),
+      ...groups.map(({ name, group }) => optionsFor(name, group)),
     );
   },
 );
