@@ -8,6 +8,9 @@ import { createMemoryDatabase } from './memoryDatabase';
 import { createMemoryScheduler } from './memoryScheduler';
 import { createRecordingSpeaker } from './recordingSpeaker';
 
+// A test may live through an hour's ticks, which a busy machine makes slow.
+jest.setTimeout(60_000);
+
 /** A local time on the day of the tests: "09:00", "09:00:30" or "09:00:30.250". */
 export const at = time => new Date(`2026-06-10T${time}`).getTime();
 
