@@ -8,6 +8,7 @@ import {
   expect,
   expectStatus,
   field,
+  fillForm,
   holdAt,
   openDetail,
   outwaitDoubleTap,
@@ -111,4 +112,67 @@ test('a cut in extra time that would end the session asks first', async ({
   await page.getByTestId('confirm-accept').click();
   await expect(page.getByTestId('detail-status')).toHaveText('Finished');
   await expect(page.getByTestId('milestone-end')).toHaveText('Skipped');
+});
+
+test('custom minutes wait for Apply, and finishing early asks first', async ({
+  page,
+}) => {
+  await start(await addSession(page, { title: 'Maths', hours: 1 }));
+  await openDetail(page, 'Maths');
+  await radio(page, 'Custom').click();
+  await field(page, 'Extra minutes').pressSequentially('15');
+  await expect(page.getByTestId('effective-duration')).toHaveText('1h00');
+  await button(page, 'Apply').click();
+  await expect(page.getByTestId('effective-duration')).toHaveText('1h15');
+  await button(page, 'Finish early').click();
+  await expect(page.getByTestId('detail-status')).toHaveText('Running');
+  await page.getByTestId('confirm-accept').click();
+  await expect(page.getByTestId('detail-status')).toHaveText('Finished');
+});
+
+test('an alert that is switched off is marked, and is never the next one', async ({
+  page,
+}) => {
+  await button(page, 'New session').click();
+  await fillForm(page, { title: 'Maths', hours: 1 });
+  await page.getByRole('switch', { name: '30 minutes left' }).click();
+  await button(page, 'Save').click();
+  await expect(card(page, 'Maths')).toContainText('Next: 5 minutes left');
+  await openDetail(page, 'Maths');
+  await expect(page.getByTestId('milestone-m30')).toHaveText('Off · Pending');
+});
+
+test('a failed save says so and keeps what was typed', async ({ page }) => {
+  await button(page, 'New session').click();
+  await fillForm(page, { title: 'Maths', hours: 1 });
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message) {
+      if (message.payload.sql === 'commit') {
+        Worker.prototype.postMessage = postMessage;
+        throw new Error('The disk is full.');
+      }
+      postMessage.call(this, message);
+    };
+  });
+  await button(page, 'Save').click();
+  await expect(page.getByText('The session was not saved')).toBeVisible();
+  await expect(field(page, 'Title')).toHaveValue('Maths');
+  await outwaitDoubleTap(page);
+  await button(page, 'Save').click();
+  await expect(cards(page)).toHaveCount(1);
+});
+
+test('a reopened page asks for the tap that a browser needs before it speaks', async ({
+  page,
+}) => {
+  await start(await addSession(page, { title: 'Maths', hours: 1 }));
+  await page.addInitScript(() => {
+    const activation = { hasBeenActive: false };
+    addEventListener('pointerdown', () => (activation.hasBeenActive = true));
+    Object.defineProperty(navigator, 'userActivation', { value: activation });
+  });
+  await page.reload();
+  await page.getByText('Spoken alerts are waiting').click();
+  await expect(page.getByText('Spoken alerts are waiting')).toBeHidden();
 });
