@@ -31,6 +31,10 @@ describe('the Xcode project', () => {
     );
   });
 
+  it('keeps debug data out of the bytecode', () => {
+    expect(read('ios/.xcode.env')).toMatch(/^export SOURCEMAP_FILE=/m);
+  });
+
   it('bundles and declares the font', () => {
     expect([...resources.keys()]).toContain(FONT);
     expect(read('ios/ExamTimerTracker/Info.plist')).toMatch(
