@@ -55,6 +55,13 @@ export async function play({ firstLaunch, steps }, clock, count) {
     const fresh = due.filter(
       alert => audible && clock.now - alert.dueAt <= TOO_LATE_MS,
     );
+    // A milestone remembers one announcement. Once it has been announced at another time, extra time
+    // and a clock set back can return it to the first, and it is then spoken again.
+    for (const alert of fresh) {
+      [...spoken]
+        .filter(key => key.startsWith(`${alert.id} `) && key !== keyOf(alert))
+        .forEach(key => spoken.delete(key));
+    }
     for (const { text } of speaker.calls.splice(0)) {
       const alert = fresh.find(each => each.phrase === text);
       ok(alert, `Spoken out of turn: ${text}`);
