@@ -15,6 +15,7 @@ import {
   radio,
   start,
   test,
+  utterances,
 } from './support';
 
 test('a double tap acts once', async ({ page }) => {
@@ -175,4 +176,35 @@ test('a reopened page asks for the tap that a browser needs before it speaks', a
   await page.reload();
   await page.getByText('Spoken alerts are waiting').click();
   await expect(page.getByText('Spoken alerts are waiting')).toBeHidden();
+});
+
+test('a browser with no speech at all says so on Test', async ({ page }) => {
+  await page.addInitScript(() => {
+    delete window.speechSynthesis;
+    delete window.SpeechSynthesisUtterance;
+  });
+  await page.reload();
+  await button(page, 'Settings').click();
+  await button(page, 'Test').click();
+  await expect(page.getByText(/has no speech engine/)).toBeVisible();
+});
+
+test('a slider whose drag is interrupted saves the value that it shows', async ({
+  page,
+}) => {
+  await button(page, 'Settings').click();
+  const slider = page.getByRole('slider', { name: 'Speech rate' });
+  const { x, y, width } = await slider.boundingBox();
+  await page.mouse.move(x + width / 2, y + 24);
+  await page.mouse.down();
+  await page.mouse.move(x + 2, y + 24, { steps: 4 });
+  await expect(slider).toHaveAttribute('aria-valuenow', '0.5');
+  await page.evaluate(() => window.dispatchEvent(new FocusEvent('blur')));
+  await page.mouse.up();
+  await expect
+    .poll(async () => {
+      await button(page, 'Test').click();
+      return (await utterances(page)).at(-1)?.rate;
+    })
+    .toBe(0.5);
 });

@@ -77,6 +77,8 @@ export function SliderRow({
                 : snap(raw) !== shown && save(raw)
             }
             onSlidingComplete={save}
+            // A browser ends a drag with no release when focus or the scroll position moves.
+            onResponderTerminate={() => save(shown)}
           />
         </View>
       </View>

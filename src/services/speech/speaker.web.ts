@@ -28,12 +28,13 @@ let firstVoices: Promise<void> | undefined;
 let current: SpeechSynthesisUtterance | null = null;
 
 function onVoicesChange(listener: () => void): () => void {
-  speechSynthesis.addEventListener('voiceschanged', listener);
-  return () => speechSynthesis.removeEventListener('voiceschanged', listener);
+  const engine: SpeechSynthesis | undefined = window.speechSynthesis;
+  engine?.addEventListener('voiceschanged', listener);
+  return () => engine?.removeEventListener('voiceschanged', listener);
 }
 
 async function offlineVoices(): Promise<Offline> {
-  if (!('speechSynthesis' in window)) {
+  if (!window.speechSynthesis) {
     throw new SpeechError('noEngine');
   }
   firstVoices ??= new Promise(resolve => {
@@ -86,7 +87,8 @@ export const speaker: Speaker = {
   onVoicesChange,
 
   async speak(text, { voiceId, rate, volume }) {
-    const utterance = new SpeechSynthesisUtterance(text);
+    const utterance =
+      window.speechSynthesis && new SpeechSynthesisUtterance(text);
     current = utterance;
     const voice = choose(await offlineVoices(), voiceId);
     if (!voice) {
