@@ -33,6 +33,9 @@
       [role='timer'] {
         contain: strict;
       }
+      [data-testid='session-card'] {
+        contain: content;
+      }
     </style>
     <script type="module" src="./main.ts"></script>
   </head>

@@ -5,6 +5,7 @@ import { Label } from '../../components/Label/Label';
 import { Screen } from '../../components/Screen/Screen';
 import { SessionCard } from '../../components/Session/SessionCard';
 import { GUTTER } from '../../constants/layout';
+import { LIMITS } from '../../constants/limits';
 import { useSafeSize } from '../../hooks/useSafeSize';
 import { useSessions } from '../../hooks/useStore';
 import { runtime } from '../../launch';
@@ -12,6 +13,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import type { Session } from '../../types/session';
 import { useStyles } from './Dashboard.styles';
 import { Notices } from './Notices';
+
+/** About how tall a row is without its clock, which adds a quarter of the card's width. */
+const CARD_CHROME = 200;
 
 /** A wide tablet takes a third column only when two would push clocks off the screen. */
 function columnsFor(width: number, height: number, count: number): number {
@@ -29,6 +33,9 @@ export function DashboardScreen({
   const { width, height } = useSafeSize();
   const columns = columnsFor(width, height, sessions.length);
   const cardWidth = (width - GUTTER) / columns - GUTTER;
+  // Every mounted card adds to a tick's cost, so the list keeps a full hall of them and no more.
+  const rowsInView = height / (CARD_CHROME + cardWidth / 4);
+  const screensOfCards = (LIMITS.activeSessions + 2) / columns / rowsInView;
   const rows = useMemo(
     () =>
       Array.from({ length: Math.ceil(sessions.length / columns) }, (_, row) =>
@@ -84,7 +91,8 @@ export function DashboardScreen({
       <FlatList
         ref={list}
         data={rows}
-        initialNumToRender={4}
+        initialNumToRender={Math.ceil(rowsInView)}
+        windowSize={1 + 2 * Math.max(0.25, screensOfCards - 1)}
         contentContainerStyle={styles.grid}
         onContentSizeChange={revealNewest}
         ListHeaderComponent={Notices}
