@@ -18,10 +18,8 @@ const showing = new Map<string, Notification>();
 let listener: DeliveryListener | undefined;
 let timer: ReturnType<typeof setTimeout> | undefined;
 let lastShowFailed = false;
-
-/** Some mobile browsers have no Notification at all. */
-const permission = (): NotificationPermission =>
-  globalThis.Notification?.permission ?? 'denied';
+/** Read once for each reconcile, in `problem`: every read blocks on the browser's process. */
+let permission: NotificationPermission = 'default';
 
 function deliver({ id, phrase, sound, ...alert }: Waiting): void {
   waiting.delete(id);
@@ -69,7 +67,7 @@ export const scheduler: AlertScheduler = {
   chimeMs: CHIME_MS,
 
   async schedule(sessionId, kind, dueAt, phrase, { sound }) {
-    if (permission() !== 'granted') {
+    if (permission !== 'granted') {
       return null;
     }
     const id = alertId(sessionId, kind);
@@ -99,9 +97,11 @@ export const scheduler: AlertScheduler = {
   },
 
   async problem() {
+    // Some mobile browsers have no Notification at all.
+    permission = globalThis.Notification?.permission ?? 'denied';
     const granted = lastShowFailed ? 'failed' : null;
     return ({ default: 'unasked', denied: 'denied', granted } as const)[
-      permission()
+      permission
     ];
   },
 
