@@ -2,11 +2,11 @@ import * as z from 'zod/mini';
 import { LIMITS } from '../constants/limits';
 import { line } from './text';
 
-export const EXTRA_MODES = ['none', 'pct25', 'pct50', 'custom'] as const;
-export const STATUSES = ['ready', 'running', 'paused', 'finished'] as const;
+const EXTRA_MODES = ['none', 'pct25', 'pct50', 'custom'] as const;
+const STATUSES = ['ready', 'running', 'paused', 'finished'] as const;
 /** In the order that they fall due. */
 export const MILESTONE_KINDS = ['m30', 'm5', 'end'] as const;
-export const MILESTONE_STATES = ['pending', 'fired', 'skipped'] as const;
+const MILESTONE_STATES = ['pending', 'fired', 'skipped'] as const;
 
 export type ExtraMode = (typeof EXTRA_MODES)[number];
 export type Status = (typeof STATUSES)[number];

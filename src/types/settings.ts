@@ -4,7 +4,7 @@ import { DEFAULT_WORDING } from '../constants/milestones';
 import { unknownPlaceholder } from '../utils/phrases';
 import { line } from './text';
 
-export const THEMES = ['light', 'dark', 'system'] as const;
+const THEMES = ['light', 'dark', 'system'] as const;
 export const SPEECH_RATE = { min: 0.5, max: 1.5, step: 0.1 } as const;
 export const SPEECH_VOLUME = { min: 0, max: 1, step: 0.05 } as const;
 

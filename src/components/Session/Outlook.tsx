@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MILESTONES } from '../../constants/milestones';
 import { useNow, useTimeFormat } from '../../hooks/useNow';
-import { effectiveSec, openPauseMs, shownEndAt } from '../../timing/formulas';
+import {
+  effectiveSec,
+  openPauseMs,
+  shownEndAt,
+  wholeSecond,
+} from '../../timing/formulas';
 import { nextMilestone } from '../../timing/milestones';
 import type { Session } from '../../types/session';
 import { formatDuration, formatExtra } from '../../utils/format';
@@ -13,9 +18,7 @@ import { Pill } from './Pill';
 /** A card's end time, extra time and next milestone. While paused, the times slide. */
 export function Outlook({ session }: { session: Session }): ReactElement {
   const time = useTimeFormat('HH:mm');
-  const now = useNow(at =>
-    session.status === 'paused' ? at - (at % 1000) : 0,
-  );
+  const now = useNow(at => (session.status === 'paused' ? wholeSecond(at) : 0));
   const end = shownEndAt(session, now);
   const extra = formatExtra(session);
   const next = nextMilestone(session);

@@ -1,5 +1,6 @@
 import { MILESTONES } from '../../constants/milestones';
 import { createReconciler } from '../../services/alerts/reconciler';
+import { isPermitted } from '../../services/alerts/types';
 import { SPEECH_FAULTS } from '../../services/speech/faults';
 import {
   createSpeechQueue,
@@ -85,10 +86,7 @@ export function createAlerts(
     speak(claimed, chimeMs = scheduler.chimeMs) {
       const { sessions, settings } = data();
       const { alertProblem } = store.getState().device;
-      const chimes =
-        settings.soundEnabled &&
-        alertProblem !== 'denied' &&
-        alertProblem !== 'unasked';
+      const chimes = settings.soundEnabled && isPermitted(alertProblem);
       return speech.announce(
         (settings.speakEnabled ? claimed : []).map(alert => ({
           rank: speakingRank(

@@ -1,15 +1,15 @@
 import pLimit from 'p-limit';
-import { DEFAULT_WORDING, MILESTONES } from '../../constants/milestones';
+import { MILESTONES } from '../../constants/milestones';
 import { isSwitchedOn } from '../../timing/milestones';
 import type { Damage, Data } from '../../types/data';
-import type { MilestoneKind } from '../../types/session';
-import type { Settings } from '../../types/settings';
 import { fillPhrase } from '../../utils/phrases';
-import type {
-  AlertProblem,
-  AlertScheduler,
-  AlertStyle,
-  Trigger,
+import { styleOf } from './style';
+import {
+  isPermitted,
+  type AlertProblem,
+  type AlertScheduler,
+  type AlertStyle,
+  type Trigger,
 } from './types';
 
 interface Wanted extends Trigger {
@@ -26,16 +26,6 @@ export interface Reconciler {
   reconcile(rebuild: boolean): Promise<AlertProblem | null>;
   /** Removes all trace of a deleted session at the next reconcile. */
   discard(sessionId: string): void;
-}
-
-function styleOf(settings: Settings, kind: MilestoneKind): AlertStyle {
-  const { wording } = MILESTONES[kind];
-  return {
-    sound: settings.soundEnabled,
-    spoken: settings.speakEnabled && settings.speechVolume > 0,
-    recorded:
-      settings.speakEnabled && settings[wording] === DEFAULT_WORDING[wording],
-  };
 }
 
 /** The triggers that may exist, by id. Those still in the future must. */
@@ -119,7 +109,6 @@ export function createReconciler(
       await attempt(() => scheduler.cancelAll(sessionId));
     }
 
-    const mayNotify = problem !== 'unasked' && problem !== 'denied';
     for (const [id, want] of wanted) {
       const { sessionId, kind, dueAt, phrase, style } = want;
       const isFuture = (): boolean => dueAt > Date.now();
@@ -128,7 +117,7 @@ export function createReconciler(
       }
       sent.delete(id);
       if (
-        mayNotify &&
+        isPermitted(problem) &&
         isFuture() &&
         (await attempt(() =>
           scheduler.schedule(sessionId, kind, dueAt, phrase, style),

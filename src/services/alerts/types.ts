@@ -9,6 +9,10 @@ export type AlertProblem =
   | 'inexact'
   | 'failed';
 
+/** Under any other problem a notification may still arrive. */
+export const isPermitted = (problem: AlertProblem | null): boolean =>
+  problem !== 'unasked' && problem !== 'denied';
+
 export interface AlertStyle {
   /** Whether the notification makes a sound. */
   sound: boolean;

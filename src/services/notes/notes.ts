@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
-import { DEFAULT_WORDING, MILESTONES } from '../../constants/milestones';
+import { MILESTONE_KINDS } from '../../types/session';
+import { styleOf } from '../alerts/style';
 import { plainAlert } from './plainAlert';
 import type { PlatformNotes } from './types';
 
@@ -17,10 +18,10 @@ const android: PlatformNotes = {
 
 const ios: PlatformNotes = {
   whenLocked(settings) {
-    const recorded = Object.values(MILESTONES).filter(
-      ({ wording }) => settings[wording] === DEFAULT_WORDING[wording],
+    const recorded = MILESTONE_KINDS.filter(
+      kind => styleOf(settings, kind).recorded,
     );
-    if (!settings.speakEnabled || !settings.soundEnabled || !recorded.length) {
+    if (!settings.soundEnabled || !recorded.length) {
       return `When locked, this device shows ${plainAlert(
         settings,
       )} and does not speak.`;

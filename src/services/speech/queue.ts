@@ -31,7 +31,7 @@ interface Entry extends Announcement {
 }
 
 /** Several times what a phrase takes, plus time for an engine to start. */
-export const timeLimitMs = (text: string, rate: number): number =>
+const timeLimitMs = (text: string, rate: number): number =>
   6000 + (text.length * 150) / rate;
 
 export function createSpeechQueue(
